@@ -1,0 +1,39 @@
+const plainLetters: Record<string, string> = {
+  ɓ: 'b',
+  ɗ: 'd',
+  ɖ: 'd',
+  ɛ: 'e',
+  ƙ: 'k',
+  ŋ: 'n',
+  ɔ: 'o',
+  ƴ: 'y',
+};
+
+/** Trims, and drops half an emoji, which has no canonical JSON form. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, units =>
+      units.length === 2 ? units : '',
+    )
+    .trim();
+}
+
+/** The form in which lot references, commodities and grades are compared. */
+export function comparable(text: string): string {
+  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Drops case, tone marks, hooks and apostrophes, so that "oyo" finds Ọ̀yọ́. */
+export function searchable(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’ʼ]/g, '')
+    .replace(/[ɓɗɖɛƙŋɔƴ]/g, letter => plainLetters[letter] ?? letter);
+}
+
+/** A test of `searchable` text for every word of the query, in any order. */
+export function searchFor(query: string): (text: string) => boolean {
+  const words = searchable(query).split(/\s+/).filter(Boolean);
+  return text => words.every(word => text.includes(word));
+}
