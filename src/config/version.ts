@@ -1,0 +1,1 @@
+export {version as appVersion} from '../../app.json';
