@@ -1,0 +1,71 @@
+import {draftSteps} from '../../../../../domain';
+import {useWorkspace} from '../../../../services/services.context';
+import {
+  ActionButton,
+  Foot,
+  Line,
+  Notice,
+  Remark,
+} from '../../../../shared/components';
+import {useObserved} from '../../../../shared/utils/observable.utils';
+import {sentenceCase} from '../../../../shared/utils/words.utils';
+import {useDraftPart, useFlagged, useForm} from '../../form/form.context';
+
+function SaveLine() {
+  const state = useObserved(useWorkspace().saveState);
+  if (state === 'failed') {
+    return (
+      <Notice
+        tone="alarm"
+        title="Not saved: storage is full"
+        message="Free some space before you close Lotseal."
+      />
+    );
+  }
+  return (
+    <Remark
+      icon="save-outline"
+      text={state === 'saved' ? 'Saved on this phone' : 'Saving…'}
+    />
+  );
+}
+
+function FaultList() {
+  const flagged = useFlagged();
+  const labels = useDraftPart(({reading}) =>
+    flagged ? reading.faults.map(fault => fault.label).join(' · ') : '',
+  );
+  return <Remark tone="failure" text={labels && `To fix: ${labels}`} />;
+}
+
+export function FormFoot({onReview}: {onReview(): void}) {
+  const form = useForm();
+  const readOnly = useDraftPart(view => view.readOnly);
+  const next = useDraftPart(
+    ({draft}) => draftSteps[draftSteps.indexOf(draft.step) + 1],
+  );
+  if (readOnly) {
+    return <Foot />;
+  }
+  return (
+    <Foot>
+      <FaultList />
+      <SaveLine />
+      <Line>
+        <ActionButton
+          label="Review"
+          look={next ? 'outline' : 'main'}
+          fill={!next}
+          onPress={onReview}
+        />
+        {next && (
+          <ActionButton
+            label={`Next: ${sentenceCase(next)}`}
+            fill
+            onPress={() => form.showStep(next)}
+          />
+        )}
+      </Line>
+    </Foot>
+  );
+}

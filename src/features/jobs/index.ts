@@ -1,0 +1,3 @@
+export {withdrawalNotice} from './job.words';
+export {JobDetailScreen} from './screens/JobDetailScreen';
+export {JobsScreen} from './screens/JobsScreen';

@@ -1,0 +1,2 @@
+export {LogbookScreen} from './screens/LogbookScreen';
+export {RecordScreen} from './screens/RecordScreen';

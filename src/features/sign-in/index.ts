@@ -1,0 +1,2 @@
+export {LocationIntroScreen} from './screens/LocationIntroScreen';
+export {SignInAgainScreen, SignInScreen} from './screens/SignInScreen';
