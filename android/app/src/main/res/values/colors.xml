@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#283593</color>
+</resources>
