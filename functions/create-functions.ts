@@ -1,4 +1,3 @@
-import {getRequestListener} from '@hono/node-server';
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
@@ -7,6 +6,7 @@ import {onRequest} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
 import type {Backend} from './core/backend';
 import {openCollections} from './core/collections';
+import {serve} from './core/serve';
 import {receiveRecord} from './cross-check/receive-record';
 import {sweepRecords} from './cross-check/sweep';
 import {createFieldApi} from './field/field-api';
@@ -19,9 +19,6 @@ interface Wiring extends Pick<Backend, 'mailer' | 'settings'> {
 }
 
 export const region = 'europe-west1';
-
-const serve = (api: {fetch(request: Request): Response | Promise<Response>}) =>
-  getRequestListener(api.fetch, {overrideGlobalObjects: false});
 
 export function createFunctions({mailer, settings, secrets}: Wiring) {
   const app = initializeApp();

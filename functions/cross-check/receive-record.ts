@@ -100,7 +100,9 @@ export async function receiveRecord(
   const received = {...doc.data(), id: doc.id};
   const summary = recordSummarySchema.parse(received);
   const parsed = recordSchema.safeParse(received);
-  const recomputedHash = await hashRecord(received, sha256);
+  const recomputedHash = parsed.success
+    ? await hashRecord(received, sha256)
+    : '';
   const receivedAt = doc.createTime.toDate();
 
   const outcome = await db.transact(async tx => {

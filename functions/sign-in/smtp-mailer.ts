@@ -20,7 +20,7 @@ export function createSmtpMailer({
       socketTimeout: TIMEOUT,
     });
 
-  async function use(
+  async function through(
     work: (transport: ReturnType<typeof connect>) => Promise<unknown>,
   ) {
     if (!url || !from) {
@@ -41,7 +41,7 @@ export function createSmtpMailer({
   }
 
   return {
-    send: mail => use(transport => transport.sendMail({...mail, from})),
-    check: () => use(transport => transport.verify()),
+    send: mail => through(transport => transport.sendMail({...mail, from})),
+    check: () => through(transport => transport.verify()),
   };
 }
