@@ -51,6 +51,7 @@ export {countOf, figure, measure} from './numbers/figures';
 export {parseReading} from './numbers/parse-reading';
 export {
   checkStart,
+  FIX_FRESH_FOR,
   isFixFresh,
   metresBetween,
   START_ACCURACY_M,

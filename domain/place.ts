@@ -19,7 +19,7 @@ export interface StartCheck {
 
 export const START_RADIUS_M = 500;
 export const START_ACCURACY_M = 100;
-const FRESH_FOR = 2 * MINUTE;
+export const FIX_FRESH_FOR = 2 * MINUTE;
 const EARTH_RADIUS_M = 6_371_008.8;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
@@ -52,7 +52,8 @@ export function isFixFresh(
   phoneMs: number,
 ): boolean {
   return (
-    fix.at >= trustedMs - FRESH_FOR || Math.abs(fix.at - phoneMs) <= FRESH_FOR
+    fix.at >= trustedMs - FIX_FRESH_FOR ||
+    Math.abs(fix.at - phoneMs) <= FIX_FRESH_FOR
   );
 }
 

@@ -7,6 +7,7 @@ import {
   usePhotoOutput,
   type CameraPhotoOutput,
 } from 'react-native-vision-camera';
+import {notSaved} from '../../shared/utils/problem.utils';
 import {
   PHOTO_LONG_EDGE_PX,
   PHOTO_QUALITY_PCT,
@@ -31,7 +32,9 @@ async function captureResized(output: CameraPhotoOutput): Promise<string> {
       Math.round(image.height * scale),
     );
     buffers.push(resized);
-    return await resized.saveToTemporaryFileAsync('jpg', PHOTO_QUALITY_PCT);
+    return await resized
+      .saveToTemporaryFileAsync('jpg', PHOTO_QUALITY_PCT)
+      .catch(notSaved);
   } finally {
     buffers.forEach(buffer => buffer.dispose());
   }

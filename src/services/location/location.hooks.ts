@@ -1,10 +1,10 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {isFixFresh, type Fix} from '../../../domain';
+import {FIX_FRESH_FOR, isFixFresh, type Fix} from '../../../domain';
 import {useInFront, useServices, useWorkspace} from '../services.context';
 import type {LocationObstacle} from './location.service';
 
 interface LiveFix {
-  /** The latest fix that was fresh when it came. */
+  /** The latest fix, for as long as it is fresh. */
   fix: Fix | null;
   obstacle: LocationObstacle | null;
   /** Shows the system's prompt if it still may, and tries again. */
@@ -37,9 +37,19 @@ export function useLiveFix(wanted: boolean): LiveFix {
       return found ? null : location.watch(onFix, setObstacle);
     });
     return () => {
+      setFix(null);
       void watching.then(stop => stop?.());
     };
   }, [running, asked, location, clock, phoneClock]);
+
+  // A fix says where the phone was, and after a while no longer where it is.
+  useEffect(() => {
+    const timer =
+      running && fix
+        ? setTimeout(() => setFix(null), FIX_FRESH_FOR)
+        : undefined;
+    return () => clearTimeout(timer);
+  }, [running, fix]);
 
   const ask = useCallback(async () => {
     isBlocked.current = (await location.request()) === 'blocked';

@@ -7,12 +7,11 @@ import {
   type Point,
 } from '../../../domain';
 import {ignore} from '../../shared/utils/async.utils';
-import {Problem} from '../../shared/utils/problem.utils';
+import {notSaved, Problem} from '../../shared/utils/problem.utils';
 import type {TrustedClock} from '../clock/clock.trusted';
 import type {PhotoStore} from '../photo-store/photo-store.service';
 import type {Services} from '../services.types';
 import type {Cabinet} from '../storage/storage.cabinet';
-import {notSaved} from '../storage/storage.writer';
 import type {WorkStore} from '../work/work.store';
 import {draftOf, photosOf} from '../work/work.types';
 
@@ -82,9 +81,7 @@ export function openPhotoFiles({
     ): Promise<void> {
       const id = services.crypto.randomUuid();
       const takenAt = clock.now().toISOString();
-      await files.adopt(temporaryPath, pathOf(id)).catch(() => {
-        throw notSaved();
-      });
+      await files.adopt(temporaryPath, pathOf(id)).catch(notSaved);
       const photo = {
         id,
         sha256: await files.sha256(pathOf(id)),

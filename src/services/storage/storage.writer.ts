@@ -1,7 +1,7 @@
 import {SECOND} from '../../../domain';
 import {createLine} from '../../shared/utils/async.utils';
 import {observable} from '../../shared/utils/observable.utils';
-import {Problem} from '../../shared/utils/problem.utils';
+import {notSaved} from '../../shared/utils/problem.utils';
 import type {KeyValueStore} from './storage.service';
 
 export type SaveState = 'saved' | 'saving' | 'failed';
@@ -9,11 +9,6 @@ export type SaveState = 'saved' | 'saving' | 'failed';
 type Change = [key: string, stored: string | null];
 
 const RETRY_AFTER = 3 * SECOND;
-
-export const notSaved = () =>
-  new Problem(
-    'Not saved: the phone’s storage may be full. Free some space and try again.',
-  );
 
 /** The only writer of a store, since the store itself keeps no order between calls. */
 export function createWriter(store: KeyValueStore) {
@@ -72,9 +67,7 @@ export function createWriter(store: KeyValueStore) {
     /** Writes once. `onStored` runs before any later write; on failure nothing has changed. */
     commit: (key: string, stored: string | null, onStored: () => void) =>
       inLine(async () => {
-        await write([[key, stored]]).catch(() => {
-          throw notSaved();
-        });
+        await write([[key, stored]]).catch(notSaved);
         unsaved.delete(key);
         if (unsaved.size === 0) {
           state.set('saved');

@@ -21,6 +21,7 @@ import {
   draftOf,
   findSealed,
   sealedIn,
+  type DraftItem,
   type SealedItem,
   type WorkItem,
 } from './work.types';
@@ -46,6 +47,8 @@ export function openWorkStore({
   const items = cabinet.shelf<WorkItem>(`${inspector().id}/work/`);
   // A second tap waits for the first, and then finds its work done.
   const inLine = createLine();
+  // A draft takes no edit while it is sealed: the edit would be saved, and then overwritten.
+  let sealing: string | null = null;
   const itemFor = (jobId: string) => items.get().get(jobId);
 
   function workableJob(jobId: string): Job {
@@ -61,6 +64,26 @@ export function openWorkStore({
 
   const commitDraft = (draft: Draft, uploaded: string[] = []) =>
     items.commit(draft.jobId, {syncState: 'draft', draft, uploaded});
+
+  async function queue({draft, uploaded}: DraftItem): Promise<void> {
+    const job = workableJob(draft.jobId);
+    const {findings} = readDraft(draft, job);
+    if (!findings) {
+      throw new Problem('The form has faults. Go back and mend them.');
+    }
+    const record = await sealRecord(
+      {id: draft.id, findings, job, now: clock.now()},
+      crypto.sha256,
+    );
+    const sequence = (sealedIn(items.get()).at(-1)?.sequence ?? 0) + 1;
+    await items.commit(job.id, {
+      syncState: 'queued',
+      record,
+      sequence,
+      uploaded,
+      failure: null,
+    });
+  }
 
   return {
     items,
@@ -85,7 +108,7 @@ export function openWorkStore({
 
     edit(jobId: string, change: (draft: Draft) => Draft): void {
       const item = itemFor(jobId);
-      if (item?.syncState === 'draft') {
+      if (item?.syncState === 'draft' && sealing !== jobId) {
         items.put([jobId, {...item, draft: change(item.draft)}]);
       }
     },
@@ -94,27 +117,15 @@ export function openWorkStore({
     submit: (jobId: string) =>
       inLine(async (): Promise<string> => {
         const item = itemFor(jobId);
-        if (item && item.syncState !== 'draft') {
+        if (!item) {
+          throw new Problem('This job has no draft.');
+        }
+        if (item.syncState !== 'draft') {
           return item.record.id;
         }
-        const job = workableJob(jobId);
-        const findings = item && readDraft(item.draft, job).findings;
-        if (!findings) {
-          throw new Problem('The form has faults. Go back and mend them.');
-        }
-        const record = await sealRecord(
-          {id: item.draft.id, findings, job, now: clock.now()},
-          crypto.sha256,
-        );
-        const sequence = (sealedIn(items.get()).at(-1)?.sequence ?? 0) + 1;
-        await items.commit(jobId, {
-          syncState: 'queued',
-          record,
-          sequence,
-          uploaded: item.uploaded,
-          failure: null,
-        });
-        return record.id;
+        sealing = jobId;
+        await queue(item).finally(() => (sealing = null));
+        return item.draft.id;
       }),
 
     /** Turns a failed record back into a draft, under a new id. */

@@ -28,7 +28,10 @@ export function useWhereabouts(): Whereabouts {
   const focused = useIsFocused();
   const inView = useInFront() && focused;
   const [searching, setSearching] = useState(true);
-  const [foundAt, setFoundAt] = useState(-Infinity);
+  const [{here, foundAt}, setFound] = useState({
+    here: null as Point | null,
+    foundAt: -Infinity,
+  });
   const {fix, obstacle} = useLiveFix(inView && searching);
 
   useEffect(() => {
@@ -39,7 +42,7 @@ export function useWhereabouts(): Whereabouts {
 
   useEffect(() => {
     if (fix) {
-      setFoundAt(clock.steady());
+      setFound({here: fix, foundAt: clock.steady()});
       setSearching(false);
     }
   }, [fix, clock]);
@@ -53,8 +56,8 @@ export function useWhereabouts(): Whereabouts {
 
   const noFix = searching ? 'looking for a GPS fix' : 'no GPS fix here';
   return {
-    here: fix,
-    lack: fix
+    here,
+    lack: here
       ? null
       : `No distances: ${obstacle ? obstacleWords[obstacle] : noFix}.`,
     locate: () => setSearching(true),
