@@ -20,3 +20,10 @@ export const noMetadataServer = {
   METADATA_SERVER_DETECTION: 'none',
   GCE_METADATA_HOST: `${loopback}:1`,
 };
+
+/** Points the Admin SDK at the emulators. */
+export const emulatorEnvironment = {
+  ...noMetadataServer,
+  FIRESTORE_EMULATOR_HOST: `${loopback}:${ports.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${loopback}:${ports.auth}`,
+};

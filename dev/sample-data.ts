@@ -4,6 +4,12 @@ import {platform} from './platform-client';
 
 const inDays = (days: number) => lagosDay(new Date(Date.now() + days * DAY));
 
+/** Ten in the morning on another day, and a few hours from now for today. */
+const dueIn = (days: number) =>
+  days === 0
+    ? new Date((Math.floor(Date.now() / HOUR) + 2) * HOUR).toISOString()
+    : `${inDays(days)}T09:00:00.000Z`;
+
 export const amina = {
   id: 'amina',
   name: 'Amina Bello',
@@ -42,7 +48,7 @@ type Lot = [
   keyof typeof warehouses,
   bags: number,
   bagKg: number,
-  dueInHours: number,
+  dueInDays: number,
 ];
 
 const maize: Lot = [
@@ -53,7 +59,7 @@ const maize: Lot = [
   'DAW',
   200,
   50,
-  2,
+  0,
 ];
 
 const lots: Lot[] = [
@@ -66,7 +72,7 @@ const lots: Lot[] = [
     'DAW',
     120,
     100,
-    -20,
+    -1,
   ],
   [
     'sesame',
@@ -76,7 +82,7 @@ const lots: Lot[] = [
     'DAW',
     400,
     50,
-    3,
+    0,
   ],
   [
     'soybean',
@@ -86,7 +92,7 @@ const lots: Lot[] = [
     'FUN',
     300,
     50,
-    26,
+    1,
   ],
   [
     'other',
@@ -96,7 +102,7 @@ const lots: Lot[] = [
     'SAM',
     150,
     40,
-    50,
+    2,
   ],
   [
     'rice',
@@ -106,7 +112,7 @@ const lots: Lot[] = [
     'BKB',
     250,
     100,
-    74,
+    3,
   ],
   [
     'cocoa',
@@ -116,18 +122,9 @@ const lots: Lot[] = [
     'AKR',
     160,
     62.5,
-    120,
+    5,
   ],
-  [
-    'cashew',
-    'cashew-outturn',
-    'Excellent',
-    'Adébáyọ̀ Farms',
-    'OGB',
-    357,
-    80,
-    144,
-  ],
+  ['cashew', 'cashew-outturn', 'Excellent', 'Adébáyọ̀ Farms', 'OGB', 357, 80, 6],
 ];
 
 export function sampleJob(serial: number, lot: Lot = maize) {
@@ -139,7 +136,7 @@ export function sampleJob(serial: number, lot: Lot = maize) {
     warehouseId,
     declaredBags,
     bagKg,
-    dueInHours,
+    dueInDays,
   ] = lot;
   const [warehouseName, region, warehouseLat, warehouseLng] =
     warehouses[warehouseId];
@@ -147,9 +144,7 @@ export function sampleJob(serial: number, lot: Lot = maize) {
     id: `job-${serial}`,
     inspectorId: amina.id,
     lotRef: `${warehouseId}/${commodity.slice(0, 3).toUpperCase()}/${String(serial).padStart(4, '0')}`,
-    dueAt: new Date(
-      (Math.floor(Date.now() / HOUR) + dueInHours) * HOUR,
-    ).toISOString(),
+    dueAt: dueIn(dueInDays),
     declaredKg: declaredBags * bagKg,
     contactPhone: '+234 802 555 0119',
     ...{commodity, standard, requestedGrade, producerName, declaredBags},

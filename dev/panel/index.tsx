@@ -118,12 +118,10 @@ function OutsideWorld() {
       <Feed
         title="Webhooks received"
         empty="None yet."
-        items={seen?.webhooks
-          .slice(0, 5)
-          .map(({type, data, timestamp}) => [
-            type,
-            `${data.jobId ?? ''} ${timeOf(timestamp)}`,
-          ])}
+        items={seen?.webhooks.map(({type, data, timestamp}) => [
+          type,
+          `${data.jobId ?? ''} ${timeOf(timestamp)}`,
+        ])}
       />
     </>
   );

@@ -38,6 +38,10 @@ ul {
   padding: 0;
   list-style: none;
 }
+ul {
+  max-height: 105px;
+  overflow-y: auto;
+}
 h1 {
   font-size: 20px;
 }

@@ -18,7 +18,7 @@ const config: ToastConfig = {
   notice: ({props, isVisible}: ToastConfigParams<NoticeWords>) =>
     isVisible && (
       <View role="alert" style={styles.toast}>
-        <Notice {...props} />
+        <Notice tone={props.tone} title={props.title} />
       </View>
     ),
 };
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     borderRadius: corner.lg,
     boxShadow: cardShadow,
-    marginLeft: 56,
-    marginRight: space.sm,
+    marginHorizontal: space.sm,
+    pointerEvents: 'none',
   },
 });

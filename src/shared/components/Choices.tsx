@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     maxWidth: '100%',
     // With the tick in place of this padding, a chip keeps its width when chosen.
-    paddingHorizontal: 18,
+    paddingHorizontal: space.xl,
     backgroundColor: palette.card,
     borderColor: palette.outline,
     borderRadius: corner.round,
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   chosen: {
     backgroundColor: palette.brand,
     borderColor: palette.brand,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xl / 2,
   },
   name: {flexShrink: 1},
 });

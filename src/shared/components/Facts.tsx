@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {palette, space, tones} from '../../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
-import {Fill} from './Line';
+import {Fill, Line} from './Line';
 import {Tappable} from './Tappable';
 
 export interface Fact {
@@ -41,14 +41,18 @@ export function LinkRow({title, detail, badge, onPress}: LinkRowProps) {
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <Fill>
-        <AppText kind="strong">{title}</AppText>
+        <Line wrap style={styles.fact}>
+          <AppText kind="strong" style={styles.side}>
+            {title}
+          </AppText>
+          {badge}
+        </Line>
         {detail ? (
           <AppText kind="caption" soft>
             {detail}
           </AppText>
         ) : null}
       </Fill>
-      {badge}
       <Icon name="chevron-forward" color={palette.inkSoft} />
     </Tappable>
   );

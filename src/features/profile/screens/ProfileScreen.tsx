@@ -5,7 +5,6 @@ import {
   AppText,
   Facts,
   Ground,
-  IconTile,
   LossPrompt,
   Masthead,
   Notice,
@@ -45,17 +44,14 @@ export function ProfileScreen() {
   } = useProfile();
   return (
     <Ground>
-      <Masthead
-        title={inspector.name}
-        subtitle="Certifying agent"
-        lead={<IconTile name="person" round />}
-      />
+      <Masthead title="Profile" subtitle={inspector.name} />
       <LinkBanner />
       <Scroller>
         <Notice {...standing} />
-        <Panel title="Profile" icon="id-card-outline" rows>
+        <Panel title="Certifying agent" icon="id-card-outline" rows>
           <Facts
             facts={[
+              {label: 'Name', value: inspector.name},
               {label: 'Phone', value: inspector.phone},
               {label: 'E-mail', value: inspector.email},
               {label: 'Licence number', value: inspector.licenceNo},

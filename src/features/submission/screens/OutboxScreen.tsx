@@ -22,7 +22,7 @@ export function OutboxScreen() {
   return (
     <Page
       title="Outbox"
-      subtitle="Sent in order, while Lotseal is open"
+      subtitle="Sends while Lotseal is open"
       footer={<ActionButton {...action} />}>
       {link && <Notice {...link} />}
       {items.length === 0 && (
@@ -35,9 +35,9 @@ export function OutboxScreen() {
       {items.map(item => (
         <Panel key={item.record.id} rows>
           <LinkRow
-            title={item.record.lotRef}
+            title={commodityWords(item.record.commodity)}
             detail={dotted(
-              commodityWords(item.record.commodity),
+              item.record.lotRef,
               momentWords(item.record.submittedAt),
             )}
             badge={

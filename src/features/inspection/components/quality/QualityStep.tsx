@@ -36,13 +36,17 @@ interface PercentageProps {
 
 function Percentage({factorKey, ...input}: PercentageProps) {
   const field = `${factorKey}Pct` as const;
+  const isJudgedByParts = useDraftPart(
+    ({reading}) =>
+      factorKey !== 'moisture' && reading.quality[field].fromWorksheet,
+  );
   return (
     <TotalInput
       rule={qualityRules[field]}
       binding={bind.quality(field)}
       total={({reading}) => reading.quality[field]}
       {...input}>
-      <LimitBar factorKey={factorKey} />
+      {!isJudgedByParts && <LimitBar factorKey={factorKey} />}
       <Advice
         words={({job, reading}) => {
           const {value} = reading.quality[field];

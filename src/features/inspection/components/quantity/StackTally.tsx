@@ -170,5 +170,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
   },
   head: {marginRight: -space.md},
-  column: {minWidth: 96},
+  column: {minWidth: 80},
 });
