@@ -1,8 +1,3 @@
-// React Native's preset parses Flow and TypeScript, and suits Node as well.
-const transformIgnorePatterns = [
-  'node_modules/(?!(@?react-native|@react-navigation))',
-];
-
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -10,11 +5,14 @@ module.exports = {
       displayName: 'unit',
       preset: '@react-native/jest-preset',
       roots: ['<rootDir>/test/unit'],
-      transformIgnorePatterns,
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@react-navigation))',
+      ],
     },
     {
       displayName: 'server',
       testEnvironment: 'node',
+      setupFiles: ['<rootDir>/test/server/support/setup.js'],
       roots: ['<rootDir>/test/server'],
     },
   ],

@@ -1,4 +1,5 @@
 // Sets a scene through the platform API of the running emulators.
+import {loopback, ports} from '../../dev/addresses';
 import {callPlatform, outside, platform} from '../../dev/platform-client';
 import {entryFor} from '../../dev/sample-data';
 import {aJobInput, anInspector} from './samples';
@@ -23,6 +24,19 @@ export const trace = job => callPlatform('GET', `/jobs/${job.id}`);
 
 export const decide = async (job, decision, reason) =>
   platform.decide((await trace(job)).job, decision, reason);
+
+/** Trades a custom token for an id token, as the Firebase SDK does. */
+export async function idTokenFor(token) {
+  const response = await fetch(
+    `http://${loopback}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=test`,
+    {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json'},
+      body: JSON.stringify({token, returnSecureToken: true}),
+    },
+  );
+  return (await response.json()).idToken;
+}
 
 export async function latestCode(inspector) {
   return (await outside.mail())

@@ -3,7 +3,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test as base, chromium, expect} from '@playwright/test';
 import {loopback} from '../../../dev/addresses';
-import {enrol} from '../../support/platform';
+import {assign, enrol} from '../../support/platform';
 import {Phone} from './phone';
 
 export {expect};
@@ -28,13 +28,19 @@ function collectFaults(page) {
 
 export const test = base.extend({
   // Playwright reads a fixture's needs from this pattern.
-  // eslint-disable-next-line no-empty-pattern
   inspector: async ({}, provide) => provide(await enrol()),
 
   async phone({page}, provide) {
     const faults = collectFaults(page);
     await provide(new Phone(page));
     expect(faults).toEqual([]);
+  },
+
+  /** A maize job with a matching entry, on the list of the signed-in phone. */
+  async job({phone, inspector}, provide) {
+    const job = await assign(inspector);
+    await phone.signIn(inspector);
+    await provide(job);
   },
 
   /** A phone with a browser of its own, which `killAndRelaunch` ends with SIGKILL. */

@@ -1,6 +1,9 @@
-import {expect} from '@playwright/test';
+import {expect as baseExpect} from '@playwright/test';
 import {previewUrl} from '../../../dev/addresses';
 import {latestCode} from '../../support/platform';
+
+// The benchmark uses this class too, outside Playwright's configuration.
+const expect = baseExpect.configure({timeout: 30_000});
 
 export const maizeReadings = {
   Moisture: '12.5',
@@ -92,6 +95,10 @@ export class Phone {
   async enterCode(inspector) {
     await this.type({'E-mail': inspector.email});
     await this.tap('Send code');
+    await this.typeCode(inspector);
+  }
+
+  async typeCode(inspector) {
     await this.sees('Check your e-mail');
     await this.type({'6-digit code': await latestCode(inspector)});
   }
@@ -101,6 +108,13 @@ export class Phone {
     await this.enterCode(inspector);
     await this.tap('Continue');
     await this.sees('Synced just now');
+  }
+
+  async signOut() {
+    await this.goTo('Profile');
+    await this.tap('Sign out');
+    await this.sees('Sign out?');
+    await this.tap('Sign out');
   }
 
   async start(job) {

@@ -1,0 +1,5 @@
+import {emulatorEnvironment} from '../../../dev/addresses';
+
+jest.mock('firebase-functions/logger');
+
+Object.assign(process.env, emulatorEnvironment);

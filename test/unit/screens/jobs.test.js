@@ -1,0 +1,105 @@
+import {Ionicons} from '@react-native-vector-icons/ionicons/static';
+import {act, screen} from '@testing-library/react-native';
+import {DAY, HOUR, MINUTE, SECOND} from '../../../domain';
+import {Handset} from '../support/handset';
+import {renderApp, settle} from '../support/render-app';
+
+jest.mock('@react-native-vector-icons/ionicons/static', () => ({
+  Ionicons: jest.fn(() => null),
+}));
+jest.useFakeTimers();
+
+const groups = () =>
+  screen
+    .getAllByRole('heading')
+    .map(heading => heading.props.children)
+    .slice(1);
+
+// Each row draws one leaf.
+const rowsDrawn = () =>
+  Ionicons.mock.calls.filter(([{name}]) => name === 'leaf-outline').length;
+
+async function passTime(ms) {
+  for (let left = ms; left > 0; left -= MINUTE) {
+    await settle(Math.min(left, MINUTE));
+  }
+}
+
+test('of 500 open jobs only a few rows are drawn, and a change to one redraws one', async () => {
+  const phone = await Handset.withJobs(500);
+  await renderApp(phone);
+  expect(screen.getAllByText(/^LOT\//).length).toBeLessThan(20);
+
+  Ionicons.mockClear();
+  act(() => phone.backend.changeJob('job-1', {warehouseName: 'Another store'}));
+  await settle();
+  expect(screen.getByText(/^Another store/)).toBeOnTheScreen();
+  expect(rowsDrawn()).toBe(1);
+});
+
+test.each([
+  ['Africa/Lagos', '+01:00'],
+  ['Africa/Accra', 'Z'],
+])(
+  'in %s a job changes group at midnight and at its due time, with no restart',
+  async (timeZone, offset) => {
+    jest.setSystemTime(new Date(`2027-03-09T23:59:30${offset}`));
+    const phone = await Handset.withJobs(1);
+    phone.backend.changeJob('job-0', {
+      timeZone,
+      dueAt: new Date(`2027-03-10T00:02:20${offset}`).toISOString(),
+    });
+    await renderApp(phone);
+
+    const seen = [];
+    for (const seconds of [28, 4, 136, 4]) {
+      await passTime(seconds * SECOND);
+      seen.push(...groups());
+    }
+    expect(seen).toEqual(['Upcoming', 'Today', 'Today', 'Overdue']);
+  },
+);
+
+test('loading, never synced and no jobs each read differently', async () => {
+  const phone = new Handset(0);
+  phone.backend.online = false;
+  await phone.launch();
+  await phone.signIn();
+  const services = phone.boot();
+  let connect;
+  const connecting = new Promise(resolve => (connect = resolve));
+  await renderApp(
+    {boot: () => services},
+    {server: () => connecting.then(services.server)},
+  );
+  expect(screen.getByLabelText('Loading your jobs')).toBeOnTheScreen();
+
+  connect();
+  await settle();
+  expect(groups()).toEqual(['Your jobs have not synced yet']);
+
+  phone.backend.online = true;
+  await settle(5 * SECOND);
+  expect(groups()).toEqual(['No jobs assigned yet.']);
+});
+
+test('a damaged draft, a wrong clock and work unsent for over a day are each called out', async () => {
+  const phone = await Handset.withJobs(2);
+  phone.backend.network = name => (name === 'sendRecord' ? 'down' : 'ok');
+  await phone.inspect(phone.jobs[0]);
+  phone.disk.current.set(
+    `${phone.inspector.id}/work/job-1`,
+    '{"version":1,"val',
+  );
+  jest.setSystemTime(Date.now() + DAY + HOUR);
+  phone.skewMs = -Date.now();
+  await renderApp(phone);
+
+  for (const words of [
+    'Saved work on lot LOT/1 is damaged',
+    'This phone’s date or time is wrong',
+    '1 upload pending · Unsent for over a day',
+  ]) {
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
+});
