@@ -54,6 +54,7 @@ module.exports = {
         ],
       },
     },
+    {files: ['dev/browser/**'], rules: {'no-alert': 'off'}},
     {
       files: ['test/**', 'bench/**', 'scripts/**'],
       env: {node: true, browser: true, es2022: true, jest: true},
