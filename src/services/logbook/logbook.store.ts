@@ -11,6 +11,7 @@ import {decode, encode} from '../storage/storage.format';
 import type {KeyValueStore} from '../storage/storage.service';
 import type {WorkStore} from '../work/work.store';
 import {findSealed} from '../work/work.types';
+import {updateRecentIndex, type RecentIndex} from './logbook.recent-index';
 
 interface LogbookParts {
   history: KeyValueStore;
@@ -21,7 +22,7 @@ interface LogbookParts {
 
 export type LogbookStore = ReturnType<typeof openLogbookStore>;
 
-const READ_AT_ONCE = 500;
+const READ_BATCH_SIZE = 500;
 
 /** The phone's copy of what the server holds. Nothing is read until a screen asks. */
 export function openLogbookStore({
@@ -33,6 +34,7 @@ export function openLogbookStore({
   const entryKey = (id: string) => `${inspectorId}/entry/${id}`;
   const recordKey = (id: string) => `${inspectorId}/record/${id}`;
   const cursorKey = `${inspectorId}/cursor`;
+  const recentIndexKey = `${inspectorId}/recent-index`;
   const loaded = observable<ReadonlyMap<string, LogbookEntry>>(new Map());
   const lastNews = observable<LogbookEntry | null>(null);
 
@@ -56,6 +58,11 @@ export function openLogbookStore({
     }
   }
 
+  async function readRecentIndex(): Promise<RecentIndex> {
+    const [index = []] = await read<RecentIndex>([recentIndexKey]);
+    return index;
+  }
+
   const keepRecord = (record: InspectionRecord) =>
     history.setMany({[recordKey(record.id)]: encode(record)});
 
@@ -66,39 +73,44 @@ export function openLogbookStore({
     load,
     keepRecord,
 
+    /** Loads the newest entries first, so the visible rows are stable while the rest load. */
     loadAll: once(async () => {
+      const recentIndex = await readRecentIndex();
+      await load(recentIndex.map(item => item.inspectionId));
       const prefix = entryKey('');
       const ids = (await history.getAllKeys())
         .filter(key => key.startsWith(prefix))
         .map(key => key.slice(prefix.length));
-      for (let from = 0; from < ids.length; from += READ_AT_ONCE) {
-        await load(ids.slice(from, from + READ_AT_ONCE));
+      for (let offset = 0; offset < ids.length; offset += READ_BATCH_SIZE) {
+        await load(ids.slice(offset, offset + READ_BATCH_SIZE));
       }
     }),
 
     cursor: async () => (await read<LogbookCursor>([cursorKey]))[0] ?? null,
 
-    /** Shows a page, and stores it with its cursor in one write. */
+    /** Publishes `entries`, then stores them with `cursor` and the recent index in one write. */
     async takePage({entries, cursor}: LogbookPage): Promise<void> {
-      const isOnItsWay = (id: string) =>
+      const isInOutbox = (id: string) =>
         findSealed(work.items.get(), id) !== undefined;
       await load(
-        entries.map(entry => entry.inspectionId).filter(id => !isOnItsWay(id)),
+        entries.map(entry => entry.inspectionId).filter(id => !isInOutbox(id)),
       );
       const before = loaded.get();
-      const news = entries.filter(({inspectionId, finalState}) => {
+      const changedEntries = entries.filter(({inspectionId, finalState}) => {
         const known = before.get(inspectionId);
         return known
           ? known.finalState !== finalState
-          : isOnItsWay(inspectionId);
+          : isInOutbox(inspectionId);
       });
       loaded.set(new Map([...before, ...byId(entries)]));
-      news.forEach(lastNews.set);
+      changedEntries.forEach(lastNews.set);
+      const recentIndex = updateRecentIndex(await readRecentIndex(), entries);
       await history.setMany({
         ...Object.fromEntries(
           entries.map(entry => [entryKey(entry.inspectionId), encode(entry)]),
         ),
         [cursorKey]: encode(cursor),
+        [recentIndexKey]: encode(recentIndex),
       });
     },
 

@@ -1,6 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
 import type {LogbookEntry} from '../../../../domain';
 import {useKnownEntries} from '../../../services/logbook/logbook.hooks';
+import {compareNewestFirst} from '../../../services/logbook/logbook.recent-index';
 import {useWorkspace} from '../../../services/services.context';
 import {useLoaded, type Loaded} from '../../../shared/hooks/useLoaded';
 import {useRouter} from '../../../shared/navigation/routes';
@@ -36,7 +37,7 @@ export function useLogbook(): Logbook {
   const [filtering, setFiltering] = useState(false);
 
   const all = useMemo(
-    () => [...known.values()].sort((a, b) => (a.at < b.at ? 1 : -1)),
+    () => [...known.values()].sort(compareNewestFirst),
     [known],
   );
   const filtered = useMemo(() => filterEntries(all, filters), [all, filters]);
