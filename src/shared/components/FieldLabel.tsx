@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {tones} from '../../theme';
 import {AppText} from './AppText';
 
@@ -6,16 +7,14 @@ interface FieldLabelProps {
   required?: boolean;
 }
 
-/** For the eye only: the control below it carries the same words for screen readers. */
-export function FieldLabel({label, required}: FieldLabelProps) {
-  return (
-    <AppText kind="label" aria-hidden>
-      {label}
-      {required && (
-        <AppText kind="label" color={tones.failure.ink}>
-          {' *'}
-        </AppText>
-      )}
-    </AppText>
-  );
-}
+/** Hidden from screen readers, because the associated control has `label` as its `aria-label`. */
+export const FieldLabel = memo(({label, required}: FieldLabelProps) => (
+  <AppText kind="label" aria-hidden>
+    {label}
+    {required && (
+      <AppText kind="label" color={tones.failure.ink}>
+        {' *'}
+      </AppText>
+    )}
+  </AppText>
+));

@@ -2,6 +2,7 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {corner, palette, tones, type Tone} from '../../theme';
 
@@ -13,10 +14,12 @@ interface IconProps {
   color?: string;
 }
 
-/** Decoration only: the words beside it carry the meaning. */
-export function Icon({name, size = 20, color = palette.brand}: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={color} />;
-}
+/** A decorative icon, hidden from screen readers. */
+export const Icon = memo(
+  ({name, size = 20, color = palette.brand}: IconProps) => (
+    <Ionicons aria-hidden name={name} size={size} color={color} />
+  ),
+);
 
 interface IconTileProps {
   name: IconName;

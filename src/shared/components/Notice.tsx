@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {corner, palette, space, tones, type Tone} from '../../theme';
 import {useAnnouncement} from '../hooks/useAnnouncement';
@@ -80,30 +80,28 @@ interface RemarkProps {
 }
 
 /** One line beside a field or above a button: an error, a warning or a hint. */
-export function Remark({
-  text,
-  tone,
-  icon = tone && toneIcons[tone],
-}: RemarkProps) {
-  const isFailure = tone === 'failure';
-  useAnnouncement(isFailure ? text : null);
-  if (!text) {
-    return null;
-  }
-  const color = tone ? tones[tone].ink : palette.inkSoft;
-  return (
-    <Line
-      top
-      gap="xs"
-      role={isFailure ? 'alert' : undefined}
-      aria-live={isFailure ? 'polite' : undefined}>
-      {icon && <Icon name={icon} size={17} color={color} />}
-      <AppText kind={tone ? 'label' : 'caption'} color={color} fill>
-        {text}
-      </AppText>
-    </Line>
-  );
-}
+export const Remark = memo(
+  ({text, tone, icon = tone && toneIcons[tone]}: RemarkProps) => {
+    const isFailure = tone === 'failure';
+    useAnnouncement(isFailure ? text : null);
+    if (!text) {
+      return null;
+    }
+    const color = tone ? tones[tone].ink : palette.inkSoft;
+    return (
+      <Line
+        top
+        gap="xs"
+        role={isFailure ? 'alert' : undefined}
+        aria-live={isFailure ? 'polite' : undefined}>
+        {icon && <Icon name={icon} size={17} color={color} />}
+        <AppText kind={tone ? 'label' : 'caption'} color={color} fill>
+          {text}
+        </AppText>
+      </Line>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   box: {borderRadius: corner.lg, gap: space.md, padding: space.md},

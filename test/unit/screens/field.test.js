@@ -97,8 +97,17 @@ test('the form says "not saved" for as long as the disk is full', async () => {
   expect(screen.getByText('Not saved: storage is full')).toBeOnTheScreen();
 
   phone.disk.full = false;
-  await settle(3 * SECOND);
+  await settle(4 * SECOND);
   expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
+});
+
+test('the save indicator stays on "Saving…" between keystrokes', async () => {
+  await inForm(0);
+  for (const text of ['2', '20', '201', '2010']) {
+    fireEvent.changeText(screen.getByLabelText('Counted bags'), text);
+    await settle(300);
+    expect(screen.getByText('Saving…')).toBeOnTheScreen();
+  }
 });
 
 test('the crash screen shows no detail, and leads back to the jobs with the draft kept', async () => {

@@ -1,12 +1,8 @@
-import {Ionicons} from '@react-native-vector-icons/ionicons/static';
 import {act, screen} from '@testing-library/react-native';
 import {DAY, HOUR, MINUTE, SECOND} from '../../../domain';
 import {Handset} from '../support/handset';
 import {renderApp, settle} from '../support/render-app';
 
-jest.mock('@react-native-vector-icons/ionicons/static', () => ({
-  Ionicons: jest.fn(() => null),
-}));
 jest.useFakeTimers();
 
 const groups = () =>
@@ -15,9 +11,9 @@ const groups = () =>
     .map(heading => heading.props.children)
     .slice(1);
 
-// Each row draws one leaf.
-const rowsDrawn = () =>
-  Ionicons.mock.calls.filter(([{name}]) => name === 'leaf-outline').length;
+/** A row's text element gets a new props object each time that the row renders. */
+const getRowProps = () =>
+  screen.getAllByText(/^LOT\//).map(element => element.props);
 
 async function passTime(ms) {
   for (let left = ms; left > 0; left -= MINUTE) {
@@ -25,16 +21,24 @@ async function passTime(ms) {
   }
 }
 
-test('of 500 open jobs only a few rows are drawn, and a change to one redraws one', async () => {
+test('a list of 500 jobs mounts fewer than 20 rows', async () => {
+  await renderApp(await Handset.withJobs(500));
+  expect(getRowProps().length).toBeLessThan(20);
+});
+
+test('a change to one of 500 jobs re-renders only its row', async () => {
   const phone = await Handset.withJobs(500);
   await renderApp(phone);
-  expect(screen.getAllByText(/^LOT\//).length).toBeLessThan(20);
+  const previousProps = getRowProps();
 
-  Ionicons.mockClear();
   act(() => phone.backend.changeJob('job-1', {warehouseName: 'Another store'}));
   await settle();
+
+  const changedProps = getRowProps().filter(
+    props => !previousProps.includes(props),
+  );
   expect(screen.getByText(/^Another store/)).toBeOnTheScreen();
-  expect(rowsDrawn()).toBe(1);
+  expect(changedProps.map(props => props.children)).toEqual(['LOT/1']);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {Findings, WarehouseEntry} from '../../../../domain';
 import {useRecord} from '../../../services/logbook/logbook.hooks';
 import {useWorkspace} from '../../../services/services.context';
@@ -34,9 +34,16 @@ export function useReview(): Review {
   const router = useRouter();
   const workspace = useWorkspace();
   const findings = useDraftPart(({reading}) => reading.findings);
-  const last = useRecord(
+  const previousRecord = useRecord(
     useDraftPart(({job}) => job.inspectionIds.at(-1)),
   ).value;
+  const changes = useMemo(
+    () =>
+      previousRecord && findings
+        ? changesBetween(previousRecord, findings)
+        : null,
+    [previousRecord, findings],
+  );
   const expired = licenceBar(useLicence());
   const {busy, problem, run} = useAttempt();
   const [declared, setDeclared] = useState(false);
@@ -44,7 +51,7 @@ export function useReview(): Review {
   return {
     findings,
     entry: useWarehouseEntry(jobId),
-    changes: last && findings ? changesBetween(last, findings) : null,
+    changes,
     declared,
     barred: useLock() ?? expired,
     busy,

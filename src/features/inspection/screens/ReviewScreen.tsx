@@ -3,21 +3,15 @@ import {
   ActionButton,
   AppText,
   BlankSlate,
-  Facts,
   Icon,
-  Notice,
   Page,
-  Panel,
   Remark,
-  SideBySide,
   Tappable,
 } from '../../../shared/components';
-import {compareWithEntry} from '../../../shared/utils/comparison.utils';
 import {space} from '../../../theme';
 import {WithDraft} from '../components/form/WithDraft';
-import {FindingsSummary} from '../components/summary/FindingsSummary';
+import {ReviewSummary} from '../components/summary/ReviewSummary';
 import {useReview} from '../hooks/useReview';
-import {verdictOn} from '../words/verdict.words';
 
 const TITLE = 'Review & submit';
 
@@ -70,31 +64,7 @@ function Review() {
   );
   return (
     <Page title={TITLE} subtitle={findings.lotRef} footer={footer}>
-      <FindingsSummary findings={findings}>
-        <Notice {...verdictOn(findings, entry)} />
-        {entry && (
-          <Panel title="Cross-check" icon="git-compare-outline" rows>
-            <SideBySide
-              headings={['Your inspection', 'Warehouse entry']}
-              rows={Object.values(compareWithEntry(findings, entry))}
-            />
-          </Panel>
-        )}
-        {changes && (
-          <Panel
-            title="Changed since the last record"
-            icon="swap-horizontal"
-            rows>
-            <Facts
-              facts={
-                changes.length > 0
-                  ? changes
-                  : [{label: 'Findings', value: 'Nothing changed'}]
-              }
-            />
-          </Panel>
-        )}
-      </FindingsSummary>
+      <ReviewSummary findings={findings} entry={entry} changes={changes} />
     </Page>
   );
 }

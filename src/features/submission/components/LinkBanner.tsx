@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, Tappable} from '../../../shared/components';
 import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
@@ -6,7 +7,7 @@ import {palette, space, tones} from '../../../theme';
 import {useLinkBanner} from '../hooks/useLinkBanner';
 
 /** The offline state and the number of pending uploads. It opens the outbox. */
-export function LinkBanner() {
+export const LinkBanner = memo(() => {
   const banner = useLinkBanner();
   const router = useRouter();
   useAnnouncement(banner?.title);
@@ -27,7 +28,7 @@ export function LinkBanner() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: {

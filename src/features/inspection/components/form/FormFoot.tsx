@@ -1,5 +1,4 @@
 import {draftSteps} from '../../../../../domain';
-import {useWorkspace} from '../../../../services/services.context';
 import {
   ActionButton,
   Foot,
@@ -7,12 +6,12 @@ import {
   Notice,
   Remark,
 } from '../../../../shared/components';
-import {useObserved} from '../../../../shared/utils/observable.utils';
 import {sentenceCase} from '../../../../shared/utils/words.utils';
 import {useDraftPart, useFlagged, useForm} from '../../form/form.context';
+import {useDebouncedSaveState} from '../../hooks/useDebouncedSaveState';
 
-function SaveLine() {
-  const state = useObserved(useWorkspace().saveState);
+function SaveIndicator() {
+  const state = useDebouncedSaveState();
   if (state === 'failed') {
     return (
       <Notice
@@ -50,7 +49,7 @@ export function FormFoot({onReview}: {onReview(): void}) {
   return (
     <Foot>
       <FaultList />
-      <SaveLine />
+      <SaveIndicator />
       <Line>
         <ActionButton
           label="Review"
