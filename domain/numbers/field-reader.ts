@@ -28,7 +28,7 @@ export interface Fault {
   message: string;
 }
 
-export const REQUIRED = 'Required.';
+const REQUIRED = 'Required.';
 
 export const emptySeries: Series = {figures: [], typing: ''};
 
@@ -40,7 +40,7 @@ export const isSeriesUsed = (series: Series): boolean =>
 export const textOf = (value: number | null): string =>
   value === null ? '' : String(value);
 
-export function readNumber(text: string, rule: NumberRule): ParsedReading {
+function readNumber(text: string, rule: NumberRule): ParsedReading {
   if (isBlank(text)) {
     return {error: REQUIRED};
   }

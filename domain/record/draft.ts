@@ -60,7 +60,7 @@ export function blankDraft(id: string, job: Job, start: Start): Draft {
   };
 }
 
-export function startOf(record: Start): Start {
+function startOf(record: Start): Start {
   const {
     startedAt,
     startLat,

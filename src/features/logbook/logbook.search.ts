@@ -23,7 +23,7 @@ export const noLogbookFilters: LogbookFilters = {
   results: [],
 };
 
-export const searchTextOf = cached((entry: LogbookEntry) =>
+const searchTextOf = cached((entry: LogbookEntry) =>
   searchable(
     [
       entry.lotRef,

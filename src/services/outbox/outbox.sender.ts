@@ -17,8 +17,6 @@ export type SenderActivity =
   /** `until` is on the steady clock, so that no change of date stalls the queue. */
   | {doing: 'waiting'; until: number; reason: string};
 
-export type Sender = ReturnType<typeof createSender>;
-
 type Task = () => Promise<unknown>;
 
 const FIRST_WAITS = [5 * SECOND, 30 * SECOND, 2 * MINUTE];

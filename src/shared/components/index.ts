@@ -16,7 +16,7 @@ export {Foot, Ground, Page} from './Page';
 export {Panel} from './Panel';
 export {Scroller, useReveal} from './Scroller';
 export {SealMark} from './SealMark';
-export {SideBySide, type ComparedRow} from './SideBySide';
+export {SideBySide} from './SideBySide';
 export {Pill, statusLooks, StatusPill, type Status} from './StatusPill';
 export {Tappable} from './Tappable';
 export {TextField, type TextFieldProps} from './TextField';
