@@ -1,5 +1,5 @@
 import {divideRounded, isWithinPercent, toGrams} from './numbers/exact';
-import {comparable} from './text';
+import {normalizeKey} from './text';
 import {HOUR} from './time/durations';
 
 export interface CountedLot {
@@ -42,8 +42,8 @@ export function disagreements(
   entry: LoggedLot,
 ): Record<keyof LoggedLot, boolean> {
   return {
-    lotRef: comparable(found.lotRef) !== comparable(entry.lotRef),
-    commodity: comparable(found.commodity) !== comparable(entry.commodity),
+    lotRef: normalizeKey(found.lotRef) !== normalizeKey(entry.lotRef),
+    commodity: normalizeKey(found.commodity) !== normalizeKey(entry.commodity),
     bags: !isWithinPercent(found.bagsCounted, entry.bags, TOLERANCE_PCT),
     netKg: !isWithinPercent(found.netKg, entry.netKg, TOLERANCE_PCT),
   };

@@ -172,9 +172,10 @@ export {
   type WarehouseEntry,
 } from './schemas/warehouse-entry';
 export {digitsOf, signInCode} from './sign-in';
-export {comparable, searchable, searchFor} from './text';
+export {normalizeKey, searchable, searchFor} from './text';
 export {daysBetween, LAGOS, lagosDay, wallClock} from './time/calendar';
 export {DAY, HOUR, MINUTE, SECOND} from './time/durations';
+export {MONTH_NAMES} from './time/normalize-date';
 export {
   isClockPlainlyWrong,
   reviseSighting,

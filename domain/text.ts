@@ -18,9 +18,17 @@ export function cleanText(text: string): string {
     .trim();
 }
 
-/** The form in which lot references, commodities and grades are compared. */
-export function comparable(text: string): string {
-  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+/**
+ * Returns the comparison key of a lot reference, commodity or grade. It ignores case,
+ * repeated whitespace, character width, and invisible control and format characters.
+ */
+export function normalizeKey(text: string): string {
+  return text
+    .replace(/(?![\t\n\r])[\p{Cc}\p{Cf}]/gu, '')
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
 }
 
 /** Drops case, tone marks, hooks and apostrophes, so that "oyo" finds Ọ̀yọ́. */

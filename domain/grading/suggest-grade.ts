@@ -1,5 +1,5 @@
 import type {Factor, Standard} from '../schemas/standard';
-import {comparable} from '../text';
+import {normalizeKey} from '../text';
 import {
   meetsLimit,
   partsOf,
@@ -27,7 +27,7 @@ export function gradesOf(standard: Pick<Standard, 'grades'>): string[] {
 
 /** "Grade II", "grade 2" and "2" name one grade. */
 export function gradeKey(grade: string): string {
-  const name = comparable(grade).replace(/^grade ?/, '');
+  const name = normalizeKey(grade).replace(/^grade ?/, '');
   return numerals.includes(name) ? String(numerals.indexOf(name) + 1) : name;
 }
 

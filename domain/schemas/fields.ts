@@ -4,6 +4,7 @@ import {isBlank} from '../numbers/field-reader';
 import {parseReading} from '../numbers/parse-reading';
 import {cleanText} from '../text';
 import {findTimeZone} from '../time/calendar';
+import {normalizeDate} from '../time/normalize-date';
 
 /** Safe as a Firestore document id, a Firebase uid and a folder name. */
 export const id = z
@@ -56,6 +57,19 @@ export const latitude = z.number().min(-90).max(90);
 
 export const longitude = z.number().min(-180).max(180);
 
+const DECIMAL_DEGREES = /^\s*[+-]?\d+([.,]\d+)?\s*$/;
+
+/** Extends `schema` to accept decimal degrees as a string, with a decimal point or comma. */
+export function coerceDegrees(schema: z.ZodNumber) {
+  return z.preprocess(
+    value =>
+      typeof value === 'string' && DECIMAL_DEGREES.test(value)
+        ? Number(value.replace(',', '.'))
+        : value,
+    schema,
+  );
+}
+
 /** How every time is stored: an ISO string in UTC. */
 export const utcTime = z.iso.datetime();
 
@@ -70,6 +84,7 @@ function dateProblem(input: unknown, example: string): string {
 export const calendarDate = z
   .string()
   .trim()
+  .overwrite(normalizeDate)
   .check(z.iso.date({error: ({input}) => dateProblem(input, '2027-03-09')}));
 
 /** A time with any ISO offset, read into UTC. */

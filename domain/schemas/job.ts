@@ -4,6 +4,7 @@ import {jobStates} from '../jobs/job-state';
 import {MAX_BAGS, MAX_LOT_KG} from '../quantity/rules';
 import {LAGOS} from '../time/calendar';
 import {
+  coerceDegrees,
   id,
   latitude,
   longitude,
@@ -24,8 +25,8 @@ export const jobInputSchema = z.object({
   producerName: text,
   warehouseId: text,
   warehouseName: text,
-  warehouseLat: latitude,
-  warehouseLng: longitude,
+  warehouseLat: coerceDegrees(latitude),
+  warehouseLng: coerceDegrees(longitude),
   lotRef: text,
   commodity: word(commodities),
   declaredKg: reading(z.number().positive().max(MAX_LOT_KG)),

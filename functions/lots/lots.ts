@@ -1,12 +1,14 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {comparable, isJobOpen, type Job} from '../../domain';
+import {normalizeKey, isJobOpen, type Job} from '../../domain';
 import type {Backend} from '../core/backend';
 import type {Collections, StoredEntry, StoredJob} from '../core/collections';
 import {sha256} from '../core/digest';
 
 /** A lot is a warehouse and a reference. Hashed, because a reference may contain "/". */
 export function lotIdOf(lot: {warehouseId: string; lotRef: string}): string {
-  return sha256(JSON.stringify([lot.warehouseId, lot.lotRef].map(comparable)));
+  return sha256(
+    JSON.stringify([lot.warehouseId, lot.lotRef].map(normalizeKey)),
+  );
 }
 
 /** What lets the open job's inspector, and nobody else, read the lot's entry. */

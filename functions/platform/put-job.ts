@@ -1,7 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import {
   builtInStandards,
-  comparable,
+  normalizeKey,
   isSameJson,
   rankOf,
   type JobInput,
@@ -27,7 +27,7 @@ const unstarted = {
 /** Copies the grade table onto the job, so that the phone has it offline. */
 function withTable(input: JobInput): JobInput {
   const builtIn = Object.values(builtInStandards).find(
-    ({id}) => id === comparable(input.standard),
+    ({id}) => id === normalizeKey(input.standard),
   );
   const table = input.standardTable ?? builtIn;
   if (!table) {
@@ -55,7 +55,7 @@ function refuseLateChange(before: StoredJob, input: JobInput): void {
   }
   const differs = (key: keyof JobInput) => {
     const [was, is] = [before[key], input[key]].map(value =>
-      typeof value === 'string' ? comparable(value) : value,
+      typeof value === 'string' ? normalizeKey(value) : value,
     );
     return !isSameJson(was, is);
   };
@@ -148,7 +148,7 @@ export function putJob(
       id,
       state:
         before?.inspectorId === input.inspectorId ? before.state : 'assigned',
-      lotRefKey: comparable(input.lotRef),
+      lotRefKey: normalizeKey(input.lotRef),
       updatedAt: now().toISOString(),
     };
     await claimLot(db, tx, job, before);

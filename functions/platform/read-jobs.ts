@@ -1,5 +1,10 @@
 import {FieldPath} from 'firebase-admin/firestore';
-import {comparable, entrySchema, jobSchema, type JobState} from '../../domain';
+import {
+  normalizeKey,
+  entrySchema,
+  jobSchema,
+  type JobState,
+} from '../../domain';
 import type {Backend} from '../core/backend';
 import {found} from '../core/refusal';
 import {lotIdOf} from '../lots/lots';
@@ -44,7 +49,7 @@ export async function listJobs(
     query = query.where('state', '==', state);
   }
   if (lotRef) {
-    query = query.where('lotRefKey', '==', comparable(lotRef));
+    query = query.where('lotRefKey', '==', normalizeKey(lotRef));
   }
   query = query.orderBy(FieldPath.documentId());
   const {docs} = await (cursor ? query.startAfter(cursor) : query).get();

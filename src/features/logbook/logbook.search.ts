@@ -1,5 +1,5 @@
 import {
-  comparable,
+  normalizeKey,
   lagosDay,
   searchable,
   searchFor,
@@ -56,7 +56,7 @@ export function filterEntries(
     entry =>
       (results.length === 0 || results.includes(entry.finalState)) &&
       (commodities.length === 0 ||
-        commodities.includes(comparable(entry.commodity))) &&
+        commodities.includes(normalizeKey(entry.commodity))) &&
       (!from || dayOf(entry) >= from) &&
       (!to || dayOf(entry) <= to),
   );
@@ -68,7 +68,7 @@ export function searchEntries(
   query: string,
 ): LogbookEntry[] {
   const matches = searchFor(query);
-  const hash = /^[0-9a-f]{6,}$/.exec(comparable(query))?.[0];
+  const hash = /^[0-9a-f]{6,}$/.exec(normalizeKey(query))?.[0];
   return query
     ? entries.filter(
         entry =>

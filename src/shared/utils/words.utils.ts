@@ -1,19 +1,12 @@
-import {daysBetween, figure, LAGOS, wallClock} from '../../../domain';
+import {
+  daysBetween,
+  figure,
+  LAGOS,
+  MONTH_NAMES,
+  wallClock,
+} from '../../../domain';
 
-const months = [
-  'Jan',
-  'Feb',
-  'Mar',
-  'Apr',
-  'May',
-  'Jun',
-  'Jul',
-  'Aug',
-  'Sep',
-  'Oct',
-  'Nov',
-  'Dec',
-];
+const monthAbbreviations = MONTH_NAMES.map(name => name.slice(0, 3));
 const nearDays: Record<number, string> = {
   [-1]: 'yesterday',
   0: 'today',
@@ -21,7 +14,7 @@ const nearDays: Record<number, string> = {
 };
 
 const dayAndMonth = (wall: Date) =>
-  `${wall.getUTCDate()} ${months[wall.getUTCMonth()]}`;
+  `${wall.getUTCDate()} ${monthAbbreviations[wall.getUTCMonth()]}`;
 const fullDay = (wall: Date) => `${dayAndMonth(wall)} ${wall.getUTCFullYear()}`;
 const hourAndMinute = (wall: Date) => wall.toISOString().slice(11, 16);
 

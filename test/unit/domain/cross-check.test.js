@@ -57,6 +57,14 @@ test.each([
   });
 });
 
+test.each([
+  ['a trailing NUL', 'DAW/MAI/1\u0000'],
+  ['a zero-width space', 'DAW/\u200bMAI/1'],
+  ['full-width letters', 'ＤＡＷ/MAI/1'],
+])('a lot reference with %s matches its plain form', (_, lotRef) => {
+  expect(check({}, {lotRef}).result).toBe('match');
+});
+
 test('an entry of zero means that the lot has left', () => {
   expect(check({}, {netKg: 0, bags: 0})).toEqual({
     result: 'mismatch',

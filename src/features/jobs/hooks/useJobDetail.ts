@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {
-  comparable,
+  normalizeKey,
   warehouseOf,
   type Job,
   type LogbookEntry,
@@ -64,7 +64,7 @@ export function useJobDetail(): JobDetail {
     job: each.job,
     status: statusOf(each, work.get(each.job.id)),
   });
-  const warehouse = saved && comparable(saved.job.warehouseId);
+  const warehouse = saved && normalizeKey(saved.job.warehouseId);
   const handTo = (app: string, opening: Promise<void>) =>
     run(() =>
       opening.catch(() =>
@@ -82,7 +82,7 @@ export function useJobDetail(): JobDetail {
         each =>
           each !== saved &&
           isHeld(each) &&
-          comparable(each.job.warehouseId) === warehouse,
+          normalizeKey(each.job.warehouseId) === warehouse,
       )
       .sort((a, b) => Date.parse(a.job.dueAt) - Date.parse(b.job.dueAt))
       .map(show),

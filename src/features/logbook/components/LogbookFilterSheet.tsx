@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
-  comparable,
+  normalizeKey,
   countOf,
   lagosDay,
   type RecordState,
@@ -35,7 +35,8 @@ export function LogbookFilterSheet({logbook}: {logbook: Logbook}) {
   const {clock} = useWorkspace();
   const [picking, setPicking] = useState<(typeof ends)[number] | null>(null);
   const commodities = useMemo(
-    () => distinct(distinct(all.map(entry => entry.commodity)).map(comparable)),
+    () =>
+      distinct(distinct(all.map(entry => entry.commodity)).map(normalizeKey)),
     [all],
   );
   const results = useMemo(
