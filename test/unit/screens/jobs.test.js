@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {DAY, HOUR, MINUTE, SECOND} from '../../../domain';
 import {Handset} from '../support/handset';
-import {renderApp, settle} from '../support/render-app';
+import {renderApp, settle, tap} from '../support/render-app';
 
 jest.useFakeTimers();
 
@@ -106,4 +106,16 @@ test('a damaged draft, a wrong clock and work unsent for over a day are each cal
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
+});
+
+test('the outbox offers Done once the phone is online and nothing is queued', async () => {
+  const phone = await Handset.withJobs(1);
+  await phone.setOnline(false);
+  await phone.inspect(phone.jobs[0]);
+  await renderApp(phone);
+  await tap(/1 upload pending/);
+
+  await act(() => phone.setOnline(true));
+
+  expect(screen.getByRole('button', {name: 'Done'})).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import {linkWords, type LinkWords} from '../outbox.words';
 interface Outbox {
   link: LinkWords | null;
   items: SealedItem[];
-  /** What gets the queue moving. */
+  /** The primary action for the current connection status and queue. */
   action: {label: string; onPress(): void};
   open(inspectionId: string): void;
 }
@@ -18,21 +18,28 @@ export function useOutbox(): Outbox {
   const router = useRouter();
   const status = useObserved(link.status);
   const items = useOutboxItems();
+  const connectionNotice = linkWords[status];
+
+  function getPrimaryAction(): Outbox['action'] {
+    if (status === 'signed-out') {
+      return {
+        label: 'Sign in again',
+        onPress: () => router.navigate('SignInAgain'),
+      };
+    }
+    if (items.some(item => item.syncState === 'queued')) {
+      return {label: 'Send now', onPress: link.refresh};
+    }
+    if (connectionNotice) {
+      return {label: 'Check connection', onPress: link.refresh};
+    }
+    return {label: 'Done', onPress: router.goBack};
+  }
+
   return {
-    link: linkWords[status],
+    link: connectionNotice,
     items,
-    action:
-      status === 'signed-out'
-        ? {
-            label: 'Sign in again',
-            onPress: () => router.navigate('SignInAgain'),
-          }
-        : {
-            label: items.some(item => item.syncState === 'queued')
-              ? 'Send now'
-              : 'Check connection',
-            onPress: link.refresh,
-          },
+    action: getPrimaryAction(),
     open: inspectionId => router.navigate('Record', {inspectionId}),
   };
 }
