@@ -201,3 +201,25 @@ test('a suspension pauses the queue and keeps the work, and reinstatement sends 
   await platform.putInspector(inspector);
   await phone.seesStatus('Verified');
 });
+
+test('a record is sent when the inspector is reinstated while its denial is in flight', async ({
+  phone,
+  page,
+  job,
+  inspector,
+}) => {
+  async function suspendDuringRequest(route) {
+    await platform.putInspector({...inspector, active: false});
+    const response = await route.fetch();
+    expect(response.status()).toBe(403);
+    await platform.putInspector({...inspector, active: true});
+    await route.fulfill({response});
+  }
+  await phone.setWorld({airplane: true});
+  await phone.inspect(job);
+  await page.route(/documents:commit/, suspendDuringRequest, {times: 1});
+
+  await phone.setWorld({airplane: false});
+
+  await phone.seesStatus('Verified');
+});

@@ -25,13 +25,13 @@ export function createCalls(
     );
   }
 
-  /** A denial is about the document only if the inspector is still active. */
-  async function unlessDenied<Value>(
-    call: () => Promise<Value>,
+  /** Resolves to null on `permission-denied`, or rejects if the inspector is now suspended. */
+  async function attemptRequest<Value>(
+    request: () => Promise<Value>,
   ): Promise<Value | null> {
     await tokenFor(auth, inspectorId);
     return bounded(
-      call().catch(async (error: FirestoreError) => {
+      request().catch(async (error: FirestoreError) => {
         if (error.code !== 'permission-denied') {
           throw error;
         }
@@ -43,12 +43,23 @@ export function createCalls(
     );
   }
 
+  /**
+   * Resolves to null if the rules deny `request` to an active inspector. A denial is
+   * retried once, because a suspension can end between the request and the `active` check.
+   */
+  async function sendRequest<Value>(
+    request: () => Promise<Value>,
+  ): Promise<Value | null> {
+    const result = await attemptRequest(request);
+    return result === null ? attemptRequest(request) : result;
+  }
+
   return {
-    fetchJob: id => unlessDenied(() => read<Job>('jobs', id)),
+    fetchJob: id => sendRequest(() => read<Job>('jobs', id)),
     fetchRecord: id =>
-      unlessDenied(() => read<InspectionRecord>('inspections', id)),
+      sendRequest(() => read<InspectionRecord>('inspections', id)),
     async sendStart({id, nextRevision}) {
-      await unlessDenied(() =>
+      await sendRequest(() =>
         updateDoc(doc(direct, 'jobs', id), {
           state: 'in_progress',
           startedRevision: nextRevision,
@@ -56,7 +67,7 @@ export function createCalls(
       );
     },
     sendRecord: async record =>
-      (await unlessDenied(() =>
+      (await sendRequest(() =>
         setDoc(doc(direct, 'inspections', record.id), record),
       )) !== null,
   };
