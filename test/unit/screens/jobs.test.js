@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DAY, HOUR, MINUTE, SECOND} from '../../../domain';
 import {Handset} from '../support/handset';
 import {renderApp, settle, tap} from '../support/render-app';
@@ -118,4 +118,18 @@ test('the outbox offers Done once the phone is online and nothing is queued', as
   await act(() => phone.setOnline(true));
 
   expect(screen.getByRole('button', {name: 'Done'})).toBeOnTheScreen();
+});
+
+test('the outbox still offers Check connection while the check is pending', async () => {
+  const phone = await Handset.withJobs(1);
+  phone.backend.online = false;
+  await renderApp(phone);
+  await tap(/No connection/);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Check connection'}));
+
+  expect(
+    screen.getByRole('button', {name: 'Check connection'}),
+  ).toBeOnTheScreen();
+  await settle();
 });

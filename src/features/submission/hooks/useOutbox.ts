@@ -18,7 +18,6 @@ export function useOutbox(): Outbox {
   const router = useRouter();
   const status = useObserved(link.status);
   const items = useOutboxItems();
-  const connectionNotice = linkWords[status];
 
   function getPrimaryAction(): Outbox['action'] {
     if (status === 'signed-out') {
@@ -30,14 +29,14 @@ export function useOutbox(): Outbox {
     if (items.some(item => item.syncState === 'queued')) {
       return {label: 'Send now', onPress: link.refresh};
     }
-    if (connectionNotice) {
+    if (status !== 'online') {
       return {label: 'Check connection', onPress: link.refresh};
     }
     return {label: 'Done', onPress: router.goBack};
   }
 
   return {
-    link: connectionNotice,
+    link: linkWords[status],
     items,
     action: getPrimaryAction(),
     open: inspectionId => router.navigate('Record', {inspectionId}),
